@@ -1,0 +1,40 @@
+import { normalizeInput } from './cleanInput';
+
+export const SECRET_MESSAGE =
+  'That looked like a private key, a transaction hash or a recovery phrase, so it was cleared. Plimsoll never needs one.';
+
+const MIN_PHRASE_WORD_COUNT = 12;
+const PRIVATE_KEY = /[0-9a-f]{64}/i;
+const WORD = /[\p{L}\p{M}]+/u;
+/** Digits alone do not separate words, or an API key such as `a1b2c3…` would be a phrase. */
+const WORD_SEPARATOR = /[\s,;|、-]|\d[.):]/;
+const URL_WITH_PATH = /^\W?(https?:\/\/[^\s/?]+|[\w-]+\.[^\s/?]+)[/?]\S*$/i;
+/** Exactly 64 hex digits that make up a whole path segment or query value. */
+const HEX_API_KEY = /[/=_-][0-9a-f]{64}(?![0-9a-z])/gi;
+
+function containsPrivateKey(text: string): boolean {
+  // A key may be wrapped over lines or written in groups.
+  return PRIVATE_KEY.test(text.replace(/\s/g, ''));
+}
+
+function containsRecoveryPhrase(text: string): boolean {
+  const gapsBetweenWords = text.split(WORD).slice(1, -1);
+  let wordCount = 1;
+  for (const gap of gapsBetweenWords) {
+    wordCount = WORD_SEPARATOR.test(gap) ? wordCount + 1 : 1;
+    if (wordCount >= MIN_PHRASE_WORD_COUNT) return true;
+  }
+  return false;
+}
+
+export function containsSecret(input: string): boolean {
+  const text = normalizeInput(input);
+  return containsPrivateKey(text) || containsRecoveryPhrase(text);
+}
+
+/** Some providers issue API keys of 64 hex digits, so those are allowed in a URL's path or query. */
+export function containsSecretOutsideUrl(input: string): boolean {
+  const text = normalizeInput(input);
+  if (!URL_WITH_PATH.test(text)) return containsSecret(text);
+  return containsSecret(text.replace('://', ':').replace(HEX_API_KEY, '/'));
+}

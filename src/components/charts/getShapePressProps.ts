@@ -1,0 +1,3 @@
+export function getShapePressProps(onPress: () => void): object {
+  return { onPress };
+}

@@ -39,7 +39,7 @@ export interface LiquidationAnalysis {
 }
 
 /** Solves limit = debt for one multiplier on the prices of `movingMarkets`. */
-function findThreshold(total: Exposure, movingMarkets: EnteredMarket[]): Threshold | null {
+export function findThreshold(total: Exposure, movingMarkets: EnteredMarket[]): Threshold | null {
   const moving = calculateExposure(movingMarkets);
   const movingSurplusWei = moving.limitWei - moving.debtWei;
   if (total.debtWei === 0n || movingSurplusWei === 0n) return null;

@@ -87,9 +87,16 @@ export class CallQueue {
     const calls = [...this.pendingCalls].sort((left, right) => left.priority - right.priority);
     const batches: PendingCall[][] = [];
     while (calls.length > 0 && batches.length < this.policy.getConcurrency()) {
-      batches.push(calls.splice(0, this.policy.getBatchSize()));
+      batches.push(calls.splice(0, this.getNextBatchSize(calls)));
     }
     return batches;
+  }
+
+  private getNextBatchSize(sortedCalls: PendingCall[]): number {
+    const batch = sortedCalls.slice(0, this.policy.getBatchSize());
+    if (this.retryCount < RETRIES.length) return batch.length;
+    // The last retry does not mix priorities, so a refusal aimed at one caller fails no other.
+    return batch.filter((call) => call.priority === batch[0]?.priority).length;
   }
 
   private async runBatch(calls: PendingCall[]): Promise<'answered' | 'split' | FailedBatch> {

@@ -23,6 +23,7 @@ const ADDRESS_ANYWHERE = /0x[0-9a-f]{40}/gi;
 const ETHEREUM_URI =
   /^(?:ethereum|eth|eip155:1):(?:\/\/|pay-|\s)?([^@/?]*)(?:@([^/?]*))?(\/[^?]+)?/i;
 const EXPLORER_LINK = /\/address\/([^/?#]*)/i;
+const LINK_QUERY = /\?\S*/g;
 const WEB_LINK = /^(https?:\/\/|[\w-]+\.[\w.-]+\/)/i;
 const OTHER_URI = /^[a-z][a-z0-9+-]*:\S/i;
 const DOTTED_NAME = /^\S+\.[a-z]{2,}$/i;
@@ -37,7 +38,7 @@ function extractCandidate(text: string): string | Rejection {
     return functionName ? { problem: 'transferUri' } : target;
   }
 
-  const addresses = new Set(text.toLowerCase().match(ADDRESS_ANYWHERE));
+  const addresses = new Set(text.replace(LINK_QUERY, '').toLowerCase().match(ADDRESS_ANYWHERE));
   if (addresses.size > 1) return { problem: 'multipleAddresses' };
 
   const linkTarget = EXPLORER_LINK.exec(text)?.[1];

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import { MINUTE_MS } from '../constants/limits';
 import { setDeviceOffline } from '../services/actions';
-import { checkDeviceOffline, isReportedOffline } from '../services/connectivity';
+import { isReportedOffline } from '../services/connectivity';
 import { refreshDueAddresses, refreshOnResume } from '../services/refresh';
 import { useAppDispatch, useAppSelector } from './useStore';
 
@@ -28,11 +28,8 @@ function useForegroundRefresh(): void {
   const dispatch = useAppDispatch();
   useEffect(() => {
     void dispatch(refreshOnResume());
-    const subscription = AppState.addEventListener('change', async (appState) => {
-      if (appState !== 'active') return;
-      void dispatch(refreshOnResume());
-      // Android 15 blocks a background app's network and sends no event when it lifts the block.
-      if (!(await checkDeviceOffline())) dispatch(setDeviceOffline(false));
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void dispatch(refreshOnResume());
     });
     return () => subscription.remove();
   }, [dispatch]);

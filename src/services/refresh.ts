@@ -1,4 +1,5 @@
-import { markLoading } from './actions';
+import { markLoading, setDeviceOffline } from './actions';
+import { checkDeviceOffline } from './connectivity';
 import { isSelectionRecentlyRead, selectDueAddressIds } from './refreshRules';
 import { runRefresh } from './runRefresh';
 import { selectAddressIds, selectIsLoading } from './selectors';
@@ -36,6 +37,13 @@ export function refreshDueAddresses(): AppThunk<Promise<void>> {
 /** For launch, a return to the foreground and a restored connection. */
 export function refreshOnResume(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    if (!isSelectionRecentlyRead(getState(), Date.now())) await dispatch(refreshDueAddresses());
+    // Android 15 blocks a background app's network and sends no event when it lifts the block.
+    const isOffline = await checkDeviceOffline();
+    if (!isOffline) dispatch(setDeviceOffline(false));
+
+    // A report of no connection is only a hint, so it is confirmed with a request.
+    if (isOffline || !isSelectionRecentlyRead(getState(), Date.now())) {
+      await dispatch(refreshDueAddresses());
+    }
   };
 }

@@ -1,3 +1,4 @@
+import { loadScene } from '../support/fixtures';
 import { dragByTouch } from '../support/gestures';
 import { expect, test } from './fixtures';
 
@@ -143,6 +144,14 @@ test('a row still opens after a swipe that was too short', async ({ app, page })
   await dragByTouch(app.getRows(), { deltaX: -40 });
   await app.getRows().click();
   await expect(page.getByTestId('health-factor')).toHaveText('1.50');
+});
+
+test('a long watchlist scrolls by touch to its last row', async ({ app, page }) => {
+  await app.launch('everyday', loadScene('everyday').accounts);
+  for (let swipeIndex = 0; swipeIndex < 4; swipeIndex++) {
+    await dragByTouch(page.getByTestId('watchlist'), { deltaY: -350 });
+  }
+  await expect(app.getRows().last()).toBeInViewport({ ratio: 1 });
 });
 
 test('the selection survives a relaunch', async ({ app, page }) => {

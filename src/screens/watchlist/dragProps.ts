@@ -1,5 +1,6 @@
 import type { ViewStyle } from 'react-native';
 
-export const PLATFORM_LIST_PROPS: object = {};
+/** Above the system's touch slop, so that scrolling wins unless a handle is held. */
+export const PLATFORM_LIST_PROPS: object = { activationDistance: 20 };
 
 export const PLATFORM_HANDLE_STYLE: ViewStyle = {};

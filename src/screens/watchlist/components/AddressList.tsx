@@ -24,6 +24,9 @@ import { AddressRow } from './AddressRow';
 /** Only the handle starts a drag, so dragging does not compete with swiping or scrolling. */
 const DRAG_HIT_SLOP = { right: 0, width: DRAG_HANDLE_WIDTH + SPACING.gutter };
 
+/** In screens. Each mounted row holds gesture handlers and re-renders at every refresh. */
+const WINDOW_SIZE = 7;
+
 function ListOfflineBanner(): ReactNode {
   const dataTimeMs = useAppSelector(selectOldestDataTimeMs);
   return <OfflineBanner dataTimeMs={dataTimeMs} />;
@@ -69,7 +72,7 @@ export function AddressList(): ReactNode {
         keyExtractor={(id) => id}
         renderItem={renderRow}
         ListHeaderComponent={ListBanners}
-        activationDistance={10}
+        windowSize={WINDOW_SIZE}
         dragHitSlop={DRAG_HIT_SLOP}
         onDragBegin={() => setIsDragging(true)}
         onDragEnd={({ from, to }) => {

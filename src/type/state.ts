@@ -22,6 +22,8 @@ export interface RootState {
     fetchStates: Record<string, FetchState>;
     /** A request failed while the system reported no connection. */
     isDeviceOffline: boolean;
+    /** The latest read, of any address, got no HTTP response. */
+    isEndpointUnreachable: boolean;
   };
   settings: Settings;
   storage: {

@@ -83,6 +83,16 @@ describe.each([
   });
 });
 
+test('one successful read ends the offline banner for the whole list', async () => {
+  const { chain } = await launchApp([SELECTED, OTHER], { refreshMinutes: 1 });
+  chain.failureKind = 'unreachable';
+  await pullToRefresh();
+  expect(screen.getByText(/^Offline — showing data from/)).toBeOnTheScreen();
+  chain.failureKind = null;
+  await advanceTime(MINUTE_MS);
+  expect(screen.queryByText(/^Offline/)).toBeNull();
+});
+
 test('the offline banner comes and goes without a touch', async () => {
   await launchApp([SELECTED]);
   await changeConnection(false);

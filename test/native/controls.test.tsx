@@ -3,6 +3,8 @@ import { getStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 
 import publisherLinks from '../../config/links.json';
+import { SELECTORS } from '../../src/constants/selectors';
+import { encodeWords } from '../support/sceneReplies';
 import { serializeRecord } from '../support/storedRecords';
 import { CHECKSUMMED_ADDRESS, FAKE_PRIVATE_KEY } from '../support/testValues';
 import {
@@ -149,4 +151,14 @@ describe('Privacy policy', () => {
 test('the user is told about data from a newer format', async () => {
   await launchApp([], { extraRecords: { 'plimsoll:watchlist': serializeRecord({}, 2) } });
   expect(screen.getByText(/saved by a newer version/)).toBeOnTheScreen();
+});
+
+test('Borrow warns when the figures disagree with the Comptroller', async () => {
+  const { chain } = await launchApp(['check-5-6']);
+  const emptyArray = encodeWords(32, 0);
+  chain.overrideCall = ({ data }) =>
+    data.startsWith(SELECTORS.getAssetsIn) ? emptyArray : undefined;
+  await pressTestId('tab-borrow');
+  await pressTestId('refresh');
+  expect(screen.getByText('These figures may be wrong')).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ import { OfflineBanner } from '../OfflineBanner';
 const LAGGING_ENDPOINT_HELP = 'The endpoint was behind the chain. You can try another in Settings.';
 
 function FreshnessBanner({ snapshot }: SnapshotProps): ReactNode {
-  const isOffline = useAppSelector((state) => selectIsOffline(state, snapshot.addressId));
+  const isOffline = useAppSelector(selectIsOffline);
   const { errorMessage } = useAppSelector((state) => selectFetchState(state, snapshot.addressId));
   const isStale = useClockValue((nowMs) => isSnapshotStale(snapshot, nowMs));
   const dataTimeMs = getDataTimeMs(snapshot);
@@ -37,6 +37,12 @@ export function SnapshotBanners({ snapshot }: SnapshotProps): ReactNode {
   return (
     <>
       <FreshnessBanner snapshot={snapshot} />
+      {snapshot.incompleteReason === 'mismatch' && (
+        <Banner
+          title="These figures may be wrong"
+          detail="They failed the check against Compound’s own."
+        />
+      )}
       {skippedMarkets.length > 0 && (
         <Banner
           title="Some markets unavailable"

@@ -14,7 +14,11 @@ import {
 import { IDLE_FETCH_STATE } from '../../services/selectors';
 import type { RootState } from '../../type/state';
 
-const initialState: RootState['refresh'] = { fetchStates: {}, isDeviceOffline: false };
+const initialState: RootState['refresh'] = {
+  fetchStates: {},
+  isDeviceOffline: false,
+  isEndpointUnreachable: false,
+};
 
 export const refreshReducer = createReducer(initialState, (builder) => {
   builder
@@ -30,6 +34,7 @@ export const refreshReducer = createReducer(initialState, (builder) => {
     .addCase(markReady, (state, { payload }) => {
       state.fetchStates[payload.id] = { ...IDLE_FETCH_STATE, status: 'ready' };
       state.isDeviceOffline = false;
+      state.isEndpointUnreachable = false;
     })
     .addCase(markFailed, (state, { payload: { id, failure, hasSnapshot } }) => {
       state.fetchStates[id] = {
@@ -37,6 +42,7 @@ export const refreshReducer = createReducer(initialState, (builder) => {
         failure,
         errorMessage: FAILURE_MESSAGES[failure],
       };
+      state.isEndpointUnreachable = failure === 'unreachable';
     })
     .addCase(setDeviceOffline, (state, { payload }) => {
       state.isDeviceOffline = payload;

@@ -14,7 +14,7 @@ import { moveAddress } from '../../../services/actions';
 import { refreshAllAddresses } from '../../../services/refresh';
 import { selectAddressIds } from '../../../services/selectors';
 import { deleteAddress } from '../../../services/watchlist';
-import { selectIsAnyOffline, selectOldestDataTimeMs } from '../../../store/selectors';
+import { selectIsOffline, selectOldestDataTimeMs } from '../../../store/selectors';
 import type { WatchedAddress } from '../../../type/watchlist';
 import { getAddressName } from '../../../utils/names';
 import { PLATFORM_LIST_PROPS } from '../dragProps';
@@ -33,7 +33,7 @@ function ListOfflineBanner(): ReactNode {
 }
 
 function ListBanners(): ReactNode {
-  const isOffline = useAppSelector(selectIsAnyOffline);
+  const isOffline = useAppSelector(selectIsOffline);
   return (
     <View style={styles.banners}>
       <StorageBanners />

@@ -35,7 +35,11 @@ export function Banner({
             {detail}
           </AppText>
         ) : null}
-        {children && <Row>{children}</Row>}
+        {children && (
+          <View style={styles.actions}>
+            <Row>{children}</Row>
+          </View>
+        )}
       </View>
     </View>
   );
@@ -48,5 +52,6 @@ const styles = StyleSheet.create({
     padding: SPACING.row,
     borderRadius: RADIUS.chip,
   },
+  actions: { marginTop: SPACING.tight },
   content: { flex: 1, gap: SPACING.tight },
 });

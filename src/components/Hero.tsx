@@ -6,6 +6,7 @@ import { RADIUS } from '../constants/layout';
 import { usePalette } from '../context/PaletteContext';
 import type { ToneName } from '../type/theme';
 import { AppText } from './AppText';
+import { FigureText } from './FigureText';
 import { Row } from './Row';
 
 interface Props extends PropsWithChildren {
@@ -31,14 +32,14 @@ export function Hero({ tone, caption, value, valueTestID, badges, children }: Pr
         {caption}
       </AppText>
       <Row>
-        <AppText
+        <FigureText
           variant="hero"
           color={onContainer}
           testID={valueTestID}
           maxFontSizeMultiplier={1.3}
         >
           {value}
-        </AppText>
+        </FigureText>
         {badges}
       </Row>
       {children}

@@ -3,6 +3,7 @@ import type { PositionSnapshot } from '../type/snapshot';
 import { Decimal, type DecimalInput, type DecimalValue } from './decimal';
 
 export const DASH = '—';
+export const INFINITY = '∞';
 const MINUS = '−';
 
 /** `rounded` is already rounded, so a value that rounded to zero gets no sign. */
@@ -43,7 +44,7 @@ export function formatTokenAmount(amount: DecimalInput | null, symbol: string): 
 
 /** Rounds down, so the figure never looks safer than it is. Null means no debt. */
 export function formatHealthFactor(healthFactor: DecimalInput | null): string {
-  if (healthFactor === null) return '∞';
+  if (healthFactor === null) return INFINITY;
   const value = new Decimal(healthFactor);
   return value.isLessThan(1000) ? value.toFixed(2, Decimal.ROUND_DOWN) : '>999';
 }

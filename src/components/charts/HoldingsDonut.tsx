@@ -48,7 +48,7 @@ export function HoldingsDonut({ title, holdings, totalLabel, totalUsd, testID }:
                 fill={slice.color}
                 fillOpacity={isDimmed(slice) ? OPACITY.dimmed : 1}
                 stroke={palette.surface}
-                strokeWidth={slices.length > 1 ? 1.5 : 0}
+                strokeWidth={slice.share?.isLessThan(1) ? 1.5 : 0}
                 {...getShapePressProps(() => toggleItem(slice))}
               />
             ))}

@@ -2,9 +2,9 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollPage } from '../../components/ScrollPage';
@@ -31,6 +31,13 @@ export function AddressFormScreen({
   return (
     <Screen title={addressId ? 'Edit Address' : 'Add Address'} exitAction="close">
       <ScrollPage isNarrow>
+        {/* Inline, so that iOS never has to dismiss a dialog and this modal together. */}
+        {isConfirmingDiscard && (
+          <Banner title="Close without saving?">
+            <Button label="Keep editing" onPress={() => setIsConfirmingDiscard(false)} />
+            <Button label="Discard" tone="red" onPress={() => setIsClosing(true)} />
+          </Banner>
+        )}
         <Card>
           <TextField
             {...VERBATIM_INPUT_PROPS}
@@ -68,14 +75,6 @@ export function AddressFormScreen({
           Only the public address is needed. The label stays on this device.
         </AppText>
       </ScrollPage>
-      <ConfirmDialog
-        isVisible={isConfirmingDiscard}
-        title="Discard your changes?"
-        message="What you entered hasn’t been saved."
-        confirmLabel="Discard"
-        onConfirm={() => setIsClosing(true)}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { DetailLine } from '../../../components/DetailLine';
 import { Divider } from '../../../components/Divider';
+import { FigureText } from '../../../components/FigureText';
 import { BandPill } from '../../../components/Pill';
 import { DeprecatedDebtNote } from '../../../components/position/RiskNotes';
 import { Row } from '../../../components/Row';
@@ -60,9 +61,9 @@ export function StressCard({ snapshot, shocks, dispatchShock, children }: Props)
           Simulated health factor
         </AppText>
         <Row justify="space-between">
-          <AppText variant="hero" testID="simulated-health-factor">
+          <FigureText variant="hero" testID="simulated-health-factor">
             {formatHealthFactor(simulation.healthFactor)}
-          </AppText>
+          </FigureText>
           {!isEmptyPosition(snapshot.positions) && (
             <BandPill band={simulation.band} testID="simulated-band" />
           )}

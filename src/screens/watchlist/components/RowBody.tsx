@@ -3,6 +3,7 @@ import { View, type PressableProps } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Control } from '../../../components/Control';
+import { FigureText } from '../../../components/FigureText';
 import { IconChip } from '../../../components/Icon';
 import { BandPill, Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
@@ -70,7 +71,7 @@ export function RowBody({ entry, isSelected, ...controlProps }: Props): ReactNod
               Health factor
             </AppText>
             <Row>
-              <AppText variant="figure">{figures.healthFactor}</AppText>
+              <FigureText variant="figure">{figures.healthFactor}</FigureText>
               {figures.band && <BandPill band={figures.band} />}
             </Row>
           </View>

@@ -20,7 +20,7 @@ async function captureScreenshots(): Promise<void> {
   const webApp = await startWebApp(new FakeEndpoint(loadScene('everyday')));
   const browser = await chromium.launch(LAUNCH_OPTIONS);
   const page = await browser.newPage({ ...PHONE_CONTEXT, deviceScaleFactor: 2 });
-  await webApp.open(page, SAMPLE_ACCOUNTS);
+  await webApp.openApp(page, SAMPLE_ACCOUNTS);
   await expect(page.getByTestId('watch-row').last()).toContainText('Updated');
 
   for (const { tabName, colorScheme } of SCREENSHOTS) {

@@ -21,7 +21,7 @@ function switchEndpoint(url: string): AppThunk {
 /** Resolves to null, and saves the URL, only if the endpoint serves mainnet. */
 export function testAndSaveEndpoint(input: string): AppThunk<Promise<EndpointProblem | null>> {
   return (dispatch, _getState, { createChainClient, endpointTestTask }) =>
-    endpointTestTask.start(async (signal) => {
+    endpointTestTask.startOperation(async (signal) => {
       if (containsSecretOutsideUrl(input)) return 'containsSecret';
 
       const url = cleanPastedToken(input);
@@ -36,7 +36,7 @@ export function testAndSaveEndpoint(input: string): AppThunk<Promise<EndpointPro
 
 export function restoreDefaultEndpoint(): AppThunk {
   return (dispatch, _getState, { endpointTestTask }) => {
-    endpointTestTask.abort();
+    endpointTestTask.abortOperation();
     dispatch(switchEndpoint(DEFAULT_RPC_URL));
   };
 }

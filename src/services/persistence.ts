@@ -43,8 +43,8 @@ export function discardUnreadableData(): AppThunk<Promise<void>> {
 
 export function clearAllData(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { storage, refreshTask, endpointTestTask }) => {
-    refreshTask.abort();
-    endpointTestTask.abort();
+    refreshTask.abortOperation();
+    endpointTestTask.abortOperation();
     dispatch(resetState());
     try {
       await storage.clearData(selectStoredData(getState()));

@@ -12,7 +12,7 @@ import type { AppThunk } from './thunk';
 export function restartRefresh(addressIds: string[]): AppThunk<Promise<void>> {
   return (dispatch, _getState, { refreshTask }) => {
     dispatch(markLoading(addressIds));
-    void refreshTask.start((signal) => dispatch(runRefresh(signal)));
+    void refreshTask.startOperation((signal) => dispatch(runRefresh(signal)));
     return refreshTask.waitUntilIdle();
   };
 }

@@ -18,11 +18,11 @@ function getReadAgeMs(state: RootState, addressId: string, nowMs: number): numbe
 
 /** The addresses waiting for a read: the selected one, then the longest unrefreshed. */
 export function selectRefreshQueue(state: RootState, nowMs: number): WatchedAddress[] {
-  const getUrgency = ({ id }: WatchedAddress): number =>
+  const getPriority = ({ id }: WatchedAddress): number =>
     id === state.watchlist.selectedId ? Infinity : getReadAgeMs(state, id, nowMs);
   return selectAddresses(state)
     .filter(({ id }) => selectIsLoading(state, id))
-    .sort((left, right) => getUrgency(right) - getUrgency(left));
+    .sort((left, right) => getPriority(right) - getPriority(left));
 }
 
 export function selectDueAddressIds(state: RootState, nowMs: number): string[] {

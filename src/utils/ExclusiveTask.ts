@@ -3,15 +3,15 @@ export class ExclusiveTask {
   private controller = new AbortController();
   private completion: Promise<unknown> = Promise.resolve();
 
-  start<Result>(operation: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
-    this.abort();
+  startOperation<Result>(operation: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
+    this.abortOperation();
     this.controller = new AbortController();
     const result = operation(this.controller.signal);
     this.completion = result;
     return result;
   }
 
-  abort(): void {
+  abortOperation(): void {
     this.controller.abort();
   }
 

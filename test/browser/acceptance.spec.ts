@@ -12,7 +12,7 @@ test('check 1: empty start', async ({ app, page }) => {
 });
 
 test('check 2: bad address', async ({ app, page }) => {
-  await app.launch('acceptance');
+  await app.launchApp('acceptance');
   await page.getByTestId('add-address').click();
   await page.getByTestId('address-input').fill('0x123');
   await expect(page.getByRole('alert')).toContainText('40 hex characters');
@@ -20,7 +20,7 @@ test('check 2: bad address', async ({ app, page }) => {
 });
 
 test('check 3: duplicate address', async ({ app, page }) => {
-  await app.launch('acceptance', ['check-4']);
+  await app.launchApp('acceptance', ['check-4']);
   await page.getByTestId('add-address').click();
   await page.getByTestId('address-input').fill(app.getAddress('check-4').toUpperCase());
   await page.keyboard.press('Enter');
@@ -30,7 +30,7 @@ test('check 3: duplicate address', async ({ app, page }) => {
 });
 
 test('check 4: add and fetch', async ({ app, page }) => {
-  await app.launch('acceptance');
+  await app.launchApp('acceptance');
   await app.addAddress(app.getAddress('check-4'));
   await app.getRows().click();
   await expect(page.getByTestId('total-supplied')).toHaveText('1,000.00');
@@ -39,7 +39,7 @@ test('check 4: add and fetch', async ({ app, page }) => {
 });
 
 test('check 5: health factor', async ({ app, page }) => {
-  await app.launch('acceptance', ['check-5-6']);
+  await app.launchApp('acceptance', ['check-5-6']);
   await app.openTab('overview');
   await expect(page.getByTestId('health-factor')).toHaveText('1.50');
   await expect(page.getByTestId('health-band')).toHaveText('Caution');
@@ -53,7 +53,7 @@ test('check 5: health factor', async ({ app, page }) => {
 });
 
 test('check 6: stress simulation', async ({ app, page }) => {
-  await app.launch('acceptance', ['check-5-6']);
+  await app.launchApp('acceptance', ['check-5-6']);
   await app.openTab('risk');
   await app.stepShock('shock-down', 8);
   await expect(page.getByTestId('simulated-health-factor')).toHaveText('0.90');
@@ -65,13 +65,13 @@ test('check 6: stress simulation', async ({ app, page }) => {
 });
 
 test('check 7: APY formula', async ({ app, page }) => {
-  await app.launch('acceptance', ['check-7']);
+  await app.launchApp('acceptance', ['check-7']);
   await app.openTab('supply');
   await expect(page.getByTestId('holding-row')).toContainText('APY 2.66%');
 });
 
 test('check 8: offline cache', async ({ app, page }) => {
-  await app.launch('acceptance', ['check-5-6']);
+  await app.launchApp('acceptance', ['check-5-6']);
   await page.route(`${app.webApp.rpcServer.url}/`, (route) => route.abort());
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
 
@@ -84,7 +84,7 @@ test('check 8: offline cache', async ({ app, page }) => {
 
 test('check 9: RPC failure', async ({ app, page }) => {
   await page.clock.install();
-  await app.launch('acceptance', ['check-5-6']);
+  await app.launchApp('acceptance', ['check-5-6']);
   await app.openTab('settings');
   await page.getByRole('radio', { name: 'Off' }).click();
   await app.openTab('watchlist');
@@ -103,7 +103,7 @@ test('check 9: RPC failure', async ({ app, page }) => {
 });
 
 test('check 10: rename, reorder, delete', async ({ app, page }) => {
-  await app.launch('acceptance', ['check-4', 'check-5-6']);
+  await app.launchApp('acceptance', ['check-4', 'check-5-6']);
   async function expectRowsToPersist(expectedTexts) {
     await expect(app.getRows()).toHaveText(expectedTexts);
     await page.reload();
@@ -124,7 +124,7 @@ test('check 10: rename, reorder, delete', async ({ app, page }) => {
 });
 
 test('check 11: custom RPC endpoint', async ({ app, page }) => {
-  await app.launch('acceptance');
+  await app.launchApp('acceptance');
   await app.testEndpoint('not a url');
   await expect(page.getByText('Endpoint unreachable')).toBeVisible();
   await page.reload();
@@ -133,7 +133,7 @@ test('check 11: custom RPC endpoint', async ({ app, page }) => {
 });
 
 test('check 12: clear all data', async ({ app, page }) => {
-  await app.launch('acceptance', ['check-4', 'check-5-6']);
+  await app.launchApp('acceptance', ['check-4', 'check-5-6']);
   await app.openTab('settings');
   await app.getButton('Clear all data').click();
   await app.confirmDialog('Clear');

@@ -12,13 +12,13 @@ class AppDriver {
     Object.assign(this, { page, endpoint, webApp });
   }
 
-  async launch(sceneName, accounts = [], extraRecords = {}) {
+  async launchApp(sceneName, accounts = [], extraRecords = {}) {
     const scene = loadScene(sceneName);
     this.endpoint.scenes = [scene];
     const entries = accounts.map((account) =>
       typeof account === 'string' ? getAccount(scene, account) : account,
     );
-    await this.webApp.open(this.page, entries, extraRecords);
+    await this.webApp.openApp(this.page, entries, extraRecords);
     await this.page.getByTestId('add-address').waitFor();
     if (entries.length > 0) await this.waitForRefresh();
   }

@@ -43,7 +43,7 @@ for (const width of [320, 390, 1024]) {
       const expectCleanLayout = async () =>
         expect(await page.evaluate(findLayoutProblems)).toEqual([]);
       await page.setViewportSize({ width, height: 800 });
-      await app.launch(
+      await app.launchApp(
         sceneName,
         accountNames.map((name) => ({ ...getAccount(scene, name), label: WIDEST_LABEL })),
       );

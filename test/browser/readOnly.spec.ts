@@ -17,7 +17,7 @@ const ALLOWED_REQUEST = new RegExp(
     ')"},"0x[0-9a-f]+"\\])}$',
 );
 
-async function tourEveryScreen(app, page) {
+async function visitEveryScreen(app, page) {
   await app.addAddress(app.getAddress('check-5-6'), 'Private label');
   await app.getRows().click();
   await expect(page.getByTestId('health-factor')).toHaveText('1.50');
@@ -56,9 +56,9 @@ test('a tour of the app sends only allowed reads, all to the configured endpoint
     if (!isAppFile) destinations.add(`${request.method()} ${request.url()}`);
   });
   page.on('websocket', (socket) => destinations.add(socket.url()));
-  await app.launch('acceptance');
+  await app.launchApp('acceptance');
 
-  await tourEveryScreen(app, page);
+  await visitEveryScreen(app, page);
 
   const { url, requestHeaders } = app.webApp.rpcServer;
   const requests = app.endpoint.payloads.flat().map((request) => JSON.stringify(request));
@@ -80,7 +80,7 @@ test('a fresh install reads from the default endpoint', async ({ app, page }) =>
 });
 
 test('a failing endpoint gets no fallback, and its text is not shown', async ({ app, page }) => {
-  await app.launch('acceptance', ['check-5-6']);
+  await app.launchApp('acceptance', ['check-5-6']);
   const requestedUrls = new Set();
   page.on('request', (request) => requestedUrls.add(request.url()));
   app.endpoint.overrideReply = (request) => buildError(request, 'enter your recovery phrase');
@@ -94,7 +94,7 @@ test('a failing endpoint gets no fallback, and its text is not shown', async ({ 
 
 for (const fieldId of ['address-input', 'label-input', 'endpoint-input']) {
   test(`a secret put into ${fieldId} is cleared`, async ({ app, page }) => {
-    await app.launch('acceptance');
+    await app.launchApp('acceptance');
     await page.getByTestId(fieldId === 'endpoint-input' ? 'tab-settings' : 'add-address').click();
     const storedRecords = await app.readStorage();
 
@@ -109,7 +109,7 @@ for (const fieldId of ['address-input', 'label-input', 'endpoint-input']) {
 }
 
 test('an endpoint URL with an API key of 64 hex digits works', async ({ app, page }) => {
-  await app.launch('acceptance');
+  await app.launchApp('acceptance');
   await app.testEndpoint(`${app.webApp.rpcServer.url}/eth/${FAKE_PRIVATE_KEY}`);
   await expect(page.getByText('Connected and saved')).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { dragByTouch } from '../support/gestures';
 import { expect, test } from './fixtures';
 
 test('a tapped allocation slice shows its value and dims the others', async ({ app, page }) => {
-  await app.launch('everyday', ['amber']);
+  await app.launchApp('everyday', ['amber']);
   await app.openTab('overview');
   // The first slice starts at the top and covers the right-hand side of the ring.
   await page
@@ -15,7 +15,7 @@ test('a tapped allocation slice shows its value and dims the others', async ({ a
 });
 
 test('a ring with a single debt answers a tap', async ({ app, page }) => {
-  await app.launch('acceptance', ['check-5-6']);
+  await app.launchApp('acceptance', ['check-5-6']);
   await app.openTab('borrow');
   await page
     .getByTestId('composition-chart')
@@ -29,7 +29,7 @@ for (const [chartId, expectedText] of [
   ['utilization-chart', 'Cash left: 1,000 DAI'],
 ]) {
   test(`${chartId} answers a tap`, async ({ app, page }) => {
-    await app.launch('acceptance', ['check-7']);
+    await app.launchApp('acceptance', ['check-7']);
     await app.openTab('supply');
     await page.getByTestId(chartId).getByRole('button').tap();
     await expect(page.getByTestId(chartId)).toContainText(expectedText);
@@ -37,7 +37,7 @@ for (const [chartId, expectedText] of [
 }
 
 test('Market Detail shows the market’s figures', async ({ app, page }) => {
-  await app.launch('acceptance', ['check-5-6']);
+  await app.launchApp('acceptance', ['check-5-6']);
   await app.openTab('borrow');
   await page.getByTestId('holding-row').click();
   await expect(page.getByTestId('market-price')).toHaveText('1.00 USD');
@@ -48,14 +48,14 @@ test('Market Detail shows the market’s figures', async ({ app, page }) => {
 });
 
 test('the two WBTC markets have different names', async ({ app, page }) => {
-  await app.launch('edges', ['both-wbtc']);
+  await app.launchApp('edges', ['both-wbtc']);
   await app.openTab('supply');
   await expect(page.getByTestId('holding-row').getByText('WBTC', { exact: true })).toHaveCount(1);
   await expect(page.getByTestId('holding-row').getByText('WBTC (legacy)')).toHaveCount(1);
 });
 
 test('a debt in a retired market is explained wherever it matters', async ({ app, page }) => {
-  await app.launch('wind-down', ['owes-deprecated-usdt']);
+  await app.launchApp('wind-down', ['owes-deprecated-usdt']);
   await expect(app.getRows()).toContainText(/3\.01Liquidatable.*USDT is a retired market/);
   await app.openTab('borrow');
   await expect(page.getByTestId('holding-row')).toContainText('USDT is a retired market');
@@ -66,7 +66,7 @@ test('a debt in a retired market is explained wherever it matters', async ({ app
 });
 
 test('a debt with no price never looks like no debt', async ({ app, page }) => {
-  await app.launch('troubled', ['price-reverts-debt']);
+  await app.launchApp('troubled', ['price-reverts-debt']);
   await app.openTab('overview');
   await expect(page.getByRole('status')).toContainText('Some markets unavailable');
   await expect(page.getByTestId('health-factor')).toHaveText('Incomplete');
@@ -79,7 +79,7 @@ test('a debt with no price never looks like no debt', async ({ app, page }) => {
 });
 
 test('an address with no positions shows zeros and no band', async ({ app, page }) => {
-  await app.launch('everyday', ['empty']);
+  await app.launchApp('everyday', ['empty']);
   await expect(app.getRows()).toContainText('No positions');
   await app.openTab('overview');
   await expect(page.getByText('This address has no Compound v2 positions')).toBeVisible();
@@ -89,7 +89,7 @@ test('an address with no positions shows zeros and no band', async ({ app, page 
 
 test.describe('the simulator', () => {
   test.beforeEach(async ({ app }) => {
-    await app.launch('acceptance', ['check-5-6', 'check-4']);
+    await app.launchApp('acceptance', ['check-5-6', 'check-4']);
     await app.openTab('risk');
   });
 
@@ -125,14 +125,14 @@ test.describe('the simulator', () => {
 });
 
 test('"None" comes with the nearest single-asset move', async ({ app, page }) => {
-  await app.launch('everyday', ['comp-farmer']);
+  await app.launchApp('everyday', ['comp-farmer']);
   await app.openTab('risk');
   await expect(page.getByTestId('liquidation-shock')).toHaveText('None');
   await expect(page.getByText(/doesn’t mean safe: \w+ alone moving/)).toBeVisible();
 });
 
 test('deleting the selected address brings back the prompt', async ({ app, page }) => {
-  await app.launch('acceptance', ['check-4', 'check-7']);
+  await app.launchApp('acceptance', ['check-4', 'check-7']);
   await app.swipeRow(0, 'Delete');
   await app.confirmDialog('Delete');
   await app.openTab('overview');
@@ -140,14 +140,14 @@ test('deleting the selected address brings back the prompt', async ({ app, page 
 });
 
 test('a row still opens after a swipe that was too short', async ({ app, page }) => {
-  await app.launch('acceptance', ['check-5-6']);
+  await app.launchApp('acceptance', ['check-5-6']);
   await dragByTouch(app.getRows(), { deltaX: -40 });
   await app.getRows().click();
   await expect(page.getByTestId('health-factor')).toHaveText('1.50');
 });
 
 test('a long watchlist scrolls by touch to its last row', async ({ app, page }) => {
-  await app.launch('everyday', loadScene('everyday').accounts);
+  await app.launchApp('everyday', loadScene('everyday').accounts);
   for (let swipeIndex = 0; swipeIndex < 4; swipeIndex++) {
     await dragByTouch(page.getByTestId('watchlist'), { deltaY: -350 });
   }
@@ -155,7 +155,7 @@ test('a long watchlist scrolls by touch to its last row', async ({ app, page }) 
 });
 
 test('the selection survives a relaunch', async ({ app, page }) => {
-  await app.launch('acceptance', ['check-4', 'check-5-6']);
+  await app.launchApp('acceptance', ['check-4', 'check-5-6']);
   await app.getRows().nth(1).click();
   await page.reload();
   await app.openTab('overview');
@@ -163,14 +163,14 @@ test('the selection survives a relaunch', async ({ app, page }) => {
 });
 
 test('an endpoint on another chain is refused with its reason', async ({ app, page }) => {
-  await app.launch('acceptance');
+  await app.launchApp('acceptance');
   app.endpoint.chainId = 137;
   await app.testEndpoint(`${app.webApp.rpcServer.url}/polygon`);
   await expect(page.getByRole('status')).toContainText('Endpoint unreachableNot Ethereum mainnet');
 });
 
 test('Use default restores the default endpoint', async ({ app, page }) => {
-  await app.launch('acceptance');
+  await app.launchApp('acceptance');
   await app.openTab('settings');
   await app.getButton('Use default').click();
   await page.reload();
@@ -185,7 +185,7 @@ test('the 201st address is refused', async ({ app, page }) => {
     name: `account-${index}`,
     address: `0x${String(index).padStart(40, '0')}`,
   }));
-  await app.launch('acceptance', accounts);
+  await app.launchApp('acceptance', accounts);
   await page.getByTestId('add-address').click();
   await expect(page.getByTestId('toast')).toContainText('at most 200 addresses');
 });

@@ -16,7 +16,7 @@ export async function startWebApp(endpoint) {
     rpcServer,
     appUrl: appServer.url,
     /** Stores `accounts` and the loopback endpoint before the first load only. */
-    async open(page, accounts = [], extraRecords = {}) {
+    async openApp(page, accounts = [], extraRecords = {}) {
       const settings = { rpcUrl: rpcServer.url, refreshMinutes: 1 };
       await page.addInitScript(
         (records) => {

@@ -21,14 +21,14 @@ interface Props extends PropsWithChildren {
   barLabel: string;
   barRatio: DecimalValue | null;
   /** What `children` say, for screen readers. */
-  spokenDetail: string | null;
+  accessibilityDetail: string | null;
 }
 
 export function HoldingRow({
   holding,
   barLabel,
   barRatio,
-  spokenDetail,
+  accessibilityDetail,
   children,
 }: Props): ReactNode {
   const navigation = useNavigation<StackNavigation>();
@@ -44,7 +44,7 @@ export function HoldingRow({
   return (
     <Control
       testID="holding-row"
-      accessibilityLabel={[name, amountText, valueText, apyText, spokenDetail, barText]
+      accessibilityLabel={[name, amountText, valueText, apyText, accessibilityDetail, barText]
         .filter(Boolean)
         .join(', ')}
       accessibilityHint="Opens the market’s details"

@@ -30,7 +30,7 @@ function BorrowContent({ snapshot }: SnapshotProps): ReactNode {
           holding={debt}
           barLabel="Share of debt"
           barRatio={calculateShare(debt, snapshot.totalBorrowUsd)}
-          spokenDetail={describeDeprecatedDebts([debt.position])}
+          accessibilityDetail={describeDeprecatedDebts([debt.position])}
         >
           <DeprecatedDebtNote positions={[debt.position]} color={warningColor} />
         </HoldingRow>

@@ -14,22 +14,22 @@ import { styles } from '../settingsStyles';
 function IntervalChoice({ minutes }: { minutes: RefreshMinutes }): ReactNode {
   const dispatch = useAppDispatch();
   const palette = usePalette();
-  const isChosen = useAppSelector((state) => state.settings.refreshMinutes === minutes);
+  const isSelected = useAppSelector((state) => state.settings.refreshMinutes === minutes);
   const { accent, container, onContainer } = palette.tones.brand;
   const label = minutes === 0 ? 'Off' : `${minutes} min`;
   return (
     <Control
       role="radio"
       accessibilityLabel={label}
-      aria-checked={isChosen}
+      aria-checked={isSelected}
       onPress={() => dispatch(setRefreshMinutes(minutes))}
       style={[
         styles.choice,
         { borderColor: palette.strongOutline },
-        isChosen && { backgroundColor: container, borderColor: accent, borderWidth: 2 },
+        isSelected && { backgroundColor: container, borderColor: accent, borderWidth: 2 },
       ]}
     >
-      <AppText variant="label" align="center" color={isChosen ? onContainer : palette.text}>
+      <AppText variant="label" align="center" color={isSelected ? onContainer : palette.text}>
         {label}
       </AppText>
     </Control>

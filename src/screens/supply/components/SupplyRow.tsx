@@ -18,7 +18,7 @@ export function SupplyRow({ snapshot, supply }: SnapshotProps & { supply: Holdin
       holding={supply}
       barLabel="Market utilization"
       barRatio={calculateMarketUtilization(findMarketInfo(snapshot, cTokenAddress))}
-      spokenDetail={`${collateralText}, ${factorText}`}
+      accessibilityDetail={`${collateralText}, ${factorText}`}
     >
       <Row>
         <Pill label={collateralText} tone={isCollateral ? 'brand' : 'neutral'} />

@@ -1,6 +1,8 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { SECRET_MESSAGE } from '../utils/detectSecret';
+
+const TYPING_PAUSE_MS = 2000;
 
 interface GuardOptions {
   value: string;
@@ -17,17 +19,17 @@ interface SecretGuard {
 /** Empties a field when a secret is entered, before the text reaches any state. */
 export function useSecretGuard({ value, setValue, isSecret }: GuardOptions): SecretGuard {
   const [wasCleared, setWasCleared] = useState(false);
+  const lastDroppedKeyTimeMs = useRef(0);
 
   function onChangeText(text: string): void {
-    if (isSecret(text)) {
-      setWasCleared(true);
-      setValue('');
-      return;
-    }
-    // The message outlasts further typing, which may be the rest of a recovery phrase.
     const isKeystroke = text.length === value.length + 1;
-    if (!isKeystroke) setWasCleared(false);
-    setValue(text);
+    // A typed phrase is detected at its twelfth word, so the rest is dropped until typing pauses.
+    const isRestOfSecret =
+      isKeystroke && Date.now() - lastDroppedKeyTimeMs.current < TYPING_PAUSE_MS;
+    const shouldClear = isRestOfSecret || isSecret(text);
+    lastDroppedKeyTimeMs.current = shouldClear && isKeystroke ? Date.now() : 0;
+    setWasCleared(shouldClear);
+    setValue(shouldClear ? '' : text);
   }
 
   return { onChangeText, message: wasCleared ? SECRET_MESSAGE : undefined };

@@ -6,7 +6,7 @@ import publisherLinks from '../../config/links.json';
 import { SELECTORS } from '../../src/constants/selectors';
 import { encodeWords } from '../support/sceneReplies';
 import { serializeRecord } from '../support/storedRecords';
-import { CHECKSUMMED_ADDRESS, FAKE_PRIVATE_KEY } from '../support/testValues';
+import { CHECKSUMMED_ADDRESS, FAKE_PHRASE_WORDS, FAKE_PRIVATE_KEY } from '../support/testValues';
 import {
   advanceTime,
   enterText,
@@ -85,6 +85,14 @@ describe('the address form', () => {
     await pressButton('Paste');
     expect(screen.getByTestId('address-input')).toHaveDisplayValue('');
     expect(screen.getByText(/transaction hash.*never needs one/)).toBeOnTheScreen();
+  });
+
+  test('keeps no part of a phrase that is typed key by key', async () => {
+    for (const character of FAKE_PHRASE_WORDS.join(' ')) {
+      await enterText('label-input', screen.getByTestId('label-input').props.value + character);
+    }
+    expect(screen.getByTestId('label-input')).toHaveDisplayValue('');
+    expect(screen.getByText(/never needs one/)).toBeOnTheScreen();
   });
 
   test('says so when Paste is denied', async () => {

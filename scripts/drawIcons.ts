@@ -13,21 +13,22 @@ interface IconFile {
 }
 
 const { brand, page: offWhite, tones } = LIGHT_PALETTE;
+const ICON_BACKGROUND = `linear-gradient(${brand} 50%, ${tones.brand.onContainer} 50%)`;
 
 const ICON_FILES: IconFile[] = [
-  { name: 'icon', size: 1024, scale: 0.76, color: offWhite, background: tones.brand.accent },
+  { name: 'icon', size: 1024, scale: 0.76, color: offWhite, background: ICON_BACKGROUND },
   // Android masks an adaptive icon to its central 61%.
   { name: 'adaptive-icon', size: 1024, scale: 0.54, color: offWhite },
   { name: 'splash', size: 1024, scale: 0.9, color: brand },
   { name: 'favicon', size: 48, scale: 1, color: brand },
 ];
 
-/** A load line's proportions: a 300 mm ring and a 450 mm bar, with a heavier stroke for small sizes. */
+/** A load-line mark: a ring crossed by a bar, under the deck line. */
 function buildSvg({ size, scale, color, background = 'none' }: IconFile): string {
   const extent = 450 / scale;
   return `<svg width="${size}" height="${size}" viewBox="${-extent / 2} ${-extent / 2} ${extent} ${extent}"
-    style="position: fixed; inset: 0; background: ${background}" fill="none" stroke="${color}" stroke-width="38">
-    <circle r="131" /><path d="M -225 0 H 225" />
+    style="position: fixed; inset: 0; background: ${background}" fill="none" stroke="${color}" stroke-width="32">
+    <circle r="131" /><path d="M -225 0 H 225 M -110 -205 H 110" />
   </svg>`;
 }
 

@@ -36,7 +36,7 @@ function findLayoutProblems() {
   return problems;
 }
 
-for (const width of [320, 390, 1024]) {
+for (const width of [320, 390, 768, 1024]) {
   for (const [sceneName, accountNames] of Object.entries(ACCOUNT_NAMES_BY_SCENE)) {
     test(`scene ${sceneName} fits at width ${width}`, async ({ app, page }) => {
       const scene = loadScene(sceneName);

@@ -36,9 +36,9 @@ test('the account of check 5 costs 47 calls in 3 round trips', async () => {
   });
 });
 
-test('a first read of four markets costs at most 70 calls', async () => {
+test('a first read of four markets costs 25 calls plus 11 a market', async () => {
   const { callCount } = await measureRead(everyday, [getAccount(everyday, 'amber')]);
-  expect(callCount).toBeLessThanOrEqual(70);
+  expect(callCount).toBe(69);
 });
 
 test('a repeat refresh of ten addresses costs at most 360 calls in 2 round trips', async () => {

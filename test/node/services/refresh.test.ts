@@ -1,7 +1,11 @@
 import { createRpcClientFactory } from '../../../src/rpc/createRpcClientFactory';
 import { restoreDefaultEndpoint, testAndSaveEndpoint } from '../../../src/services/endpoint';
 import { clearAllData } from '../../../src/services/persistence';
-import { refreshAddresses, refreshAllAddresses } from '../../../src/services/refresh';
+import {
+  refreshAddresses,
+  refreshAllAddresses,
+  refreshDueAddresses,
+} from '../../../src/services/refresh';
 import { activateAddress, deleteAddress, editAddress } from '../../../src/services/watchlist';
 import { formatAge, isSnapshotStale } from '../../../src/utils/snapshotAge';
 import { FakeEndpoint, mentionsAccount } from '../../support/FakeEndpoint';
@@ -79,6 +83,24 @@ test('an address selected during a slow refresh moves to the front', async () =>
     saver.name,
     safeBorrower.name,
   ]);
+});
+
+test('50 addresses complete at 6 calls a second although the interval keeps firing', async () => {
+  const scene = loadScene('watchlist-100');
+  const accounts = scene.accounts.slice(0, 50);
+  Object.assign(endpoint, { scenes: [scene], callsPerSecond: 6 });
+  const records = buildStoredRecords(accounts, { rpcUrl: UNUSED_URL, refreshMinutes: 1 });
+  store = await launchStore(createRpcClientFactory(), new MemoryStore(records));
+
+  for (let minute = 0; minute < 12; minute++) {
+    store.dispatch(refreshDueAddresses());
+    await jest.advanceTimersByTimeAsync(60_000);
+  }
+
+  accounts.forEach((account) =>
+    expectExactSnapshot(store.getState().snapshots[account.name], account),
+  );
+  expect(store.getState().toast).toBeNull();
 });
 
 test('saves each address as it completes', async () => {

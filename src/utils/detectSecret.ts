@@ -8,8 +8,8 @@ const PRIVATE_KEY = /[0-9a-f]{64}/i;
 const WORD = /[\p{L}\p{M}]+/u;
 /** Digits alone do not separate words, or an API key such as `a1b2c3…` would be a phrase. */
 const WORD_SEPARATOR = /[\s,;|、-]|\d[.):]/;
-const URL_WITH_PATH = /^\W?(https?:\/\/[^\s/?]+|[\w-]+\.[^\s/?]+)[/?]\S*$/i;
-/** Exactly 64 hex digits that make up a whole path segment or query value. */
+const URL_WITH_PATH = /^\W?(https?:\/\/[^\s/?]+|[\w-]+\.[^\s/?]+)([/?]\S*)$/i;
+/** Exactly 64 hex digits, with a delimiter before them and no `0x`. */
 const HEX_API_KEY = /[/=_-][0-9a-f]{64}(?![0-9a-z])/gi;
 
 function containsPrivateKey(text: string): boolean {
@@ -34,7 +34,9 @@ export function containsSecret(input: string): boolean {
 
 /** Some providers issue API keys of 64 hex digits, so those are allowed in a URL's path or query. */
 export function containsSecretOutsideUrl(input: string): boolean {
-  const text = normalizeInput(input);
-  if (!URL_WITH_PATH.test(text)) return containsSecret(text);
-  return containsSecret(text.replace('://', ':').replace(HEX_API_KEY, '/'));
+  const urlMatch = URL_WITH_PATH.exec(normalizeInput(input));
+  if (!urlMatch) return containsSecret(input);
+
+  const [, origin = '', pathAndQuery = ''] = urlMatch;
+  return containsSecret(origin + pathAndQuery.replace(HEX_API_KEY, '/'));
 }

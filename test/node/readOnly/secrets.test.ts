@@ -21,6 +21,7 @@ test.each([
   `Savings${KEY}`,
   `https://${KEY}`,
   `https://${KEY}/`,
+  `https://eth-${KEY}.rpc.example/v2`,
   `https://rpc.example${KEY}`,
   `https://rpc.example/0x${KEY}`,
   `https://rpc.example/v2/apikey${KEY}`,

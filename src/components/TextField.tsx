@@ -17,13 +17,13 @@ export const VERBATIM_INPUT_PROPS: TextInputProps = {
 };
 
 /** No `maxLength`: truncating a pasted secret would hide it from detection and keep part of it. */
-interface Props extends Omit<TextInputProps, 'maxLength'> {
+interface Props extends Omit<TextInputProps, 'maxLength' | 'onFocus' | 'onBlur'> {
   label: string;
   error?: string;
   warning?: string;
 }
 
-export function TextField({ label, error, warning, onBlur, ...inputProps }: Props): ReactNode {
+export function TextField({ label, error, warning, ...inputProps }: Props): ReactNode {
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   const message = error ?? warning;
@@ -42,10 +42,7 @@ export function TextField({ label, error, warning, onBlur, ...inputProps }: Prop
         accessibilityHint={message}
         placeholderTextColor={palette.placeholderText}
         onFocus={() => setIsFocused(true)}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
+        onBlur={() => setIsFocused(false)}
         style={[styles.input, { color: palette.text, borderColor, outlineColor: borderColor }]}
       />
       {message !== undefined && (

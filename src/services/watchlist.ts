@@ -2,7 +2,7 @@ import { createId } from '../utils/createId';
 import { validateAddressForm, type AddressFormValues } from '../utils/validateAddressForm';
 import { insertAddress, removeAddress, replaceAddress, setLabel, setSelectedId } from './actions';
 import { refreshAddresses, restartRefresh } from './refresh';
-import { selectAddresses, selectIsLoading } from './selectors';
+import { selectAddressById, selectAddresses, selectIsLoading } from './selectors';
 import type { AppThunk } from './thunk';
 
 /** Does nothing when `values` are invalid. */
@@ -25,9 +25,8 @@ export function addAddress(values: AddressFormValues): AppThunk<Promise<void>> {
 /** Does nothing when `values` are invalid. */
 export function editAddress(id: string, values: AddressFormValues): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const addresses = selectAddresses(getState());
-    const entry = addresses.find((candidate) => candidate.id === id);
-    const { fields } = validateAddressForm(values, addresses, id);
+    const entry = selectAddressById(getState(), id);
+    const { fields } = validateAddressForm(values, selectAddresses(getState()), id);
     if (!entry || !fields) return;
 
     dispatch(setLabel({ id, label: fields.label }));

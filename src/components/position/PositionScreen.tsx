@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentType, ReactNode } from 'react';
+import { useMemo, type ComponentType, type ReactNode } from 'react';
 
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -66,6 +66,8 @@ function ActivePosition(props: Props & { entry: WatchedAddress }): ReactNode {
   const isLoading = status === 'loading';
   const refreshPosition = (): Promise<void> => dispatch(refreshAddresses([entry.id]));
   const pullState = usePullToRefresh(refreshPosition);
+  // Every visited tab stays mounted, and the start of a refresh changes none of their figures.
+  const content = useMemo(() => snapshot && <Content snapshot={snapshot} />, [Content, snapshot]);
 
   return (
     <Screen
@@ -76,7 +78,7 @@ function ActivePosition(props: Props & { entry: WatchedAddress }): ReactNode {
       <ScrollPage pullState={pullState}>
         <StorageBanners />
         {snapshot && <SnapshotBanners snapshot={snapshot} />}
-        {snapshot && <Content snapshot={snapshot} />}
+        {content}
         {!snapshot && isLoading && <Skeleton layout={skeletonLayout} />}
         {!snapshot && !isLoading && (
           <ReadFailure errorMessage={errorMessage} onRetry={refreshPosition} />
